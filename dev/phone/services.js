@@ -1,0 +1,1 @@
+export { phoneServices as platformServices } from '../../src/services/phoneServices.js';
