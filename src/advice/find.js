@@ -1,37 +1,31 @@
-import MiniSearch from 'minisearch';
+// The search behind the pickers. Each `find` gives rows best first, as `{ ...row, matchedName }`:
+// `matchedName` is the name that matched, unless the row already shows it.
 import { memoize } from '../utils/memoize.js';
-import breeds from './content/breeds.json' with { type: 'json' };
-import cleaners from './content/cleaners.json' with { type: 'json' };
-import plants from './content/plants.json' with { type: 'json' };
+import { indexNames } from './search/nameIndex.js';
+import { search } from './search/search.js';
+import { BREEDS, CLEANERS, PLANTS } from './search/tables.js';
 
-const indexOf = memoize((table) => {
-  const fields = ['name', 'botanicalName', 'otherNames', 'ingredients'];
-  const index = new MiniSearch({ idField: 'code', fields });
-  index.addAll(table.items);
-  return index;
-});
+const MAX_PLANTS = 20;
 
-const rowOf = (table, code) => table.items.find((row) => row.code === code);
+const indexOf = memoize((table) => indexNames(table.entries()));
 
-function search(table, query) {
-  return indexOf(table)
-    .search(query, { prefix: true, fuzzy: 0.2, combineWith: 'AND' })
-    .map(({ id }) => rowOf(table, id));
+function find(table, query) {
+  return query.trim() === '' ? table.openingRows() : search(indexOf(table), query);
 }
 
+/** Builds the plant index ahead of the first keystroke. */
 export function preparePlantSearch() {
-  indexOf(plants);
+  indexOf(PLANTS);
 }
 
 export function findPlants(query) {
-  if (!query.trim()) return plants.commonest.map((code) => rowOf(plants, code));
-  return search(plants, query).slice(0, 20);
+  return find(PLANTS, query).slice(0, MAX_PLANTS);
 }
 
 export function findCleaners(query) {
-  return query.trim() ? search(cleaners, query) : cleaners.items;
+  return find(CLEANERS, query);
 }
 
 export function findBreeds(query) {
-  return query.trim() ? search(breeds, query) : breeds.items;
+  return find(BREEDS, query);
 }
