@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 
-import { colors } from '../../src/theme.js';
+import { colors, radii } from '../../src/theme.js';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const LABELS = { date: 'Choose a date', time: 'Choose a time' };
@@ -40,7 +40,7 @@ const style = {
   minHeight: 52,
   padding: '0 14px',
   border: `2px solid ${colors.primary}`,
-  borderRadius: 12,
+  borderRadius: radii.card,
   background: colors.surface,
   color: colors.text,
   font: '600 1.125rem system-ui, sans-serif',

@@ -59,6 +59,7 @@ export function createScheduler() {
 
   return {
     async schedule({ reminderId, title, body, dueAt }) {
+      if (!(timeOf({ dueAt }) > Date.now())) return null;
       const localNotificationId = crypto.randomUUID();
       setBooked([...booked(), { localNotificationId, reminderId, title, body, dueAt }]);
       return localNotificationId;

@@ -1,1 +1,3 @@
-export { phoneServices as platformServices } from '../../src/services/phoneServices.js';
+import { createPhoneServices } from '../../src/services/phoneServices.js';
+
+export const platformServices = createPhoneServices();

@@ -5,7 +5,15 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity = {
-  // `isConnected` is null while the phone does not know, and then a request is worth trying.
-  subscribe: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected === false)),
+  /** Tells the present state, then each change. NetInfo itself repeats a state several times. */
+  subscribe(listener) {
+    let wasOffline;
+    return NetInfo.addEventListener(({ isConnected }) => {
+      // It is null while the phone does not know, and then a request is worth trying.
+      const isOffline = isConnected === false;
+      if (isOffline === wasOffline) return;
+      wasOffline = isOffline;
+      listener(isOffline);
+    });
+  },
 };

@@ -5,8 +5,14 @@ const urisOf = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) return { refused: true, uris: [] };
-  const result = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-  return { refused: false, uris: urisOf(result) };
+  try {
+    const result = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+    return { refused: false, uris: urisOf(result) };
+  } catch (error) {
+    // Up to Android 9 the camera also asks for storage as it opens.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { refused: true, uris: [] };
+    throw error;
+  }
 }
 
 // The system's picker hands over only what the owner chose, so it needs no permission.

@@ -17,6 +17,11 @@ async function readAroundDamage(keys) {
   }
 }
 
+// On a phone, a failed change rejects with a list of errors.
+function throwFirst(failure) {
+  throw Array.isArray(failure) ? failure[0] : failure;
+}
+
 export const storage = {
   keys: () => AsyncStorage.getAllKeys(),
 
@@ -29,10 +34,10 @@ export const storage = {
   },
 
   async write(pairs) {
-    if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
+    if (pairs.length > 0) await AsyncStorage.multiSet(pairs).catch(throwFirst);
   },
 
   async remove(keys) {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(throwFirst);
   },
 };
