@@ -16,15 +16,17 @@ const isSalesWord = oneOf(`a an and the my of in with x
 export const isIncidental = (word) => isSalesWord(word) || /^\d/.test(word);
 
 /** A name that mostly describes something else: "Maranta Lemon Lime", "tabby Persian". */
-export const isAlsoColouring = oneOf(`apple apricot cherry coffee lavender lemon lime mandarin mint
-  jade orange peach plum black white grey ginger tabby calico tortoiseshell tortie tuxedo`);
+export const isAlsoDescription =
+  oneOf(`apple apricot cherry coffee lavender lemon lime mandarin mint
+  jade orange peach plum black white grey ginger tabby calico tortoiseshell tortie tuxedo
+  long short hair longhair shorthair rescue`);
 
 /** A word that ends a name, so that what follows it is a variety: "Boston fern Green Lady". */
 export const isKindOfPlant = oneOf('plant tree palm fern cactus orchid violet ivy jasmine lily');
 
-/** Words that make a name another plant's: "false aralia", "rose of Jericho". */
+/** Words that make a name another plant's: "false aralia", "rose of Jericho", "magnolia vine". */
 export const disownsNextName = oneOf('false mock poison not');
-export const disownsLastName = oneOf('of de del like leaved');
+export const disownsLastName = oneOf('of de del like leaved vine weed wort');
 
 /** The words of a variety in quotes, as in Rose ‘Peace’. */
 export function quotedWords(text) {

@@ -1,13 +1,20 @@
 // A match is `{ name, fit, from, to }`: how a name fits the query's words from `from` up to `to`.
+import { treeOf } from './nameIndex.js';
 import { keysOf, singular } from './spelling.js';
 
-/** Surest first. */
-export const FIT = { whole: 0, oneTypo: 1, twoTypos: 2, beginning: 3, someWords: 4 };
+/** A `slip` is one wrong letter. A `guess` is further off, or was spelt well as something else. */
+export const FIT = { whole: 0, slip: 1, guess: 2, beginning: 3, someWords: 4 };
 
 const MAX_NAME_WORDS = 6;
 const MAX_MISSPELT_WORDS = 3;
 // Short words lie too close together: "polly" is a variety, not a slip for "holly".
-const MIN_LETTERS = { typoAlone: 4, typoInLabel: 6, twoTypos: 9, beginningInLabel: 4 };
+const MIN_LETTERS = {
+  slipAlone: 4,
+  slipInLabel: 6,
+  slipInBeginning: 6,
+  twoSlips: 9,
+  beginningInLabel: 4,
+};
 
 const namesUnder = (tree, prefix) => [...tree.atPrefix(prefix).values()].flat();
 const matchesOf = (names, fit, from, to) => names.map((name) => ({ name, fit, from, to }));
@@ -32,7 +39,7 @@ export function wholeNames({ byKey }, words) {
 
 /** Names that hold all of the query: "peace li" begins one, and "palm" is a word of many. */
 export function longerNames({ byKey, byWord }, words) {
-  const begun = keysOf(words).flatMap((key) => namesUnder(byKey, key));
+  const begun = keysOf(words.slice(0, -1)).flatMap((key) => namesUnder(byKey, key + words.at(-1)));
   const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
   const others = words.filter((word) => word !== longest).map(singular);
   const sharing = [...namesUnder(byWord, longest), ...(byWord.get(singular(longest)) ?? [])].filter(
@@ -64,18 +71,32 @@ function namesOneSlipFrom(tree, key) {
   return [...namesNear(tree, key, 1), ...swaps.flatMap((swap) => tree.get(swap) ?? [])];
 }
 
+function namesRoughlyLike(tree, word) {
+  if (word.length < MIN_LETTERS.slipInBeginning) return [];
+  const near = word.length < MIN_LETTERS.twoSlips ? [] : namesNear(tree, word, 2);
+  if (near.length > 0) return near;
+
+  // "Philadend" is both misspelt and unfinished, so it is held against names cut to its length.
+  const names = namesUnder(tree, word[0]).filter((name) => name.words.length === 1);
+  const beginnings = treeOf(names, (name) => [name.words[0].slice(0, word.length)]);
+  return namesOneSlipFrom(beginnings, word);
+}
+
 /** Names that the query, or a run of its words, misspells. */
 export function misspeltNames({ byKey, byWord }, words) {
   return runsOf(words, MAX_MISSPELT_WORDS).flatMap(([from, to]) => {
-    const key = words.slice(from, to).join('');
-    const isAlone = to - from === words.length;
-    if (key.length < (isAlone ? MIN_LETTERS.typoAlone : MIN_LETTERS.typoInLabel)) return [];
+    const run = words.slice(from, to);
+    const key = run.join('');
+    const isAlone = run.length === words.length;
+    if (key.length < (isAlone ? MIN_LETTERS.slipAlone : MIN_LETTERS.slipInLabel)) return [];
     if (byWord.has(key)) return [];
 
     const names = namesOneSlipFrom(byKey, key);
-    return names.length === 0 && words.length === 1 && key.length >= MIN_LETTERS.twoTypos
-      ? matchesOf(namesNear(byKey, key, 2), FIT.twoTypos, from, to)
-      : matchesOf(names, FIT.oneTypo, from, to);
+    if (names.length === 0 && words.length === 1) {
+      return matchesOf(namesRoughlyLike(byKey, key), FIT.guess, from, to);
+    }
+    const isSpeltWell = run.every((word) => byWord.has(word));
+    return matchesOf(names, isSpeltWell ? FIT.guess : FIT.slip, from, to);
   });
 }
 

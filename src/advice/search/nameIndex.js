@@ -1,10 +1,16 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { keysOf, singular, wordsOf } from './spelling.js';
 
-function file(map, key, name) {
-  const filed = map.get(key);
-  if (filed) filed.push(name);
-  else map.set(key, [name]);
+/** Files names under their keys, in a tree that finds prefixes and near misses. */
+export function treeOf(names, keysOfName) {
+  const filed = new Map();
+  for (const name of names) {
+    for (const key of keysOfName(name)) {
+      if (filed.has(key)) filed.get(key).push(name);
+      else filed.set(key, [name]);
+    }
+  }
+  return SearchableMap.from(filed);
 }
 
 function namesOf(entry, order) {
@@ -17,13 +23,11 @@ function namesOf(entry, order) {
   });
 }
 
-/** Files every name of a table whole and by word, in trees that find prefixes and near misses. */
+/** Every name of a table's entries, filed whole and word by word. */
 export function indexNames(entries) {
-  const byKey = new Map();
-  const byWord = new Map();
-  for (const name of entries.flatMap(namesOf)) {
-    for (const key of keysOf(name.words)) file(byKey, key, name);
-    for (const word of name.words) file(byWord, word, name);
-  }
-  return { byKey: SearchableMap.from(byKey), byWord: SearchableMap.from(byWord) };
+  const names = entries.flatMap(namesOf);
+  return {
+    byKey: treeOf(names, (name) => keysOf(name.words)),
+    byWord: treeOf(names, (name) => name.words),
+  };
 }

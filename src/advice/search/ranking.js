@@ -1,17 +1,25 @@
+import { isAlsoDescription } from './labelWords.js';
 import { FIT, coversQuery, liesInside } from './matches.js';
 import { reassures } from './reassurance.js';
 
+const isFinished = (match) => match.fit < FIT.beginning;
+
 /** The places that a match takes, weightiest first. Lower is better. */
 function standingOf(match, matches, words) {
-  const { name, fit, from } = match;
-  const isFull = coversQuery(match, words);
-  const isFinished = fit < FIT.beginning;
+  const { name, fit, from, to } = match;
+  const isPart = !coversQuery(match, words);
+  const isDescription =
+    isPart &&
+    words.slice(from, to).every(isAlsoDescription) &&
+    matches.some((other) => isFinished(other) && (other.to <= from || to <= other.from));
+  const isInsideAnother = isPart && matches.some((other) => liesInside(match, other));
   return [
-    isFull && fit === FIT.whole ? 0 : 1,
+    !isPart && fit === FIT.whole ? 0 : 1,
+    isDescription ? 1 : 0,
     reassures(match) ? 1 : 0,
-    !isFull && matches.some((other) => liesInside(match, other)) ? 1 : 0,
+    isInsideAnother ? 1 : 0,
     // A shared name goes in order of danger. A half-typed one goes by what was likely meant.
-    isFinished ? -name.entry.priority : 1,
+    isFinished(match) ? -name.entry.priority : 1,
     name.isShown ? 0 : 1,
     fit,
     from,

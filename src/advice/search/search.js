@@ -1,4 +1,4 @@
-import { isAlsoColouring, isIncidental, isKindOfPlant, quotedWords } from './labelWords.js';
+import { isIncidental, isKindOfPlant, quotedWords } from './labelWords.js';
 import {
   coversQuery,
   liesInside,
@@ -28,14 +28,6 @@ function outermost(matches) {
   return matches.filter((match) => !matches.some((other) => liesInside(match, other)));
 }
 
-function withoutColourings(matches, words) {
-  const names = matches.filter(
-    (match) =>
-      coversQuery(match, words) || !words.slice(match.from, match.to).every(isAlsoColouring),
-  );
-  return names.length > 0 ? names : matches;
-}
-
 function guesses(index, query) {
   const { words } = query;
   if (words.length > MAX_GUESSED_WORDS) return [];
@@ -57,13 +49,12 @@ function findRows(index, query) {
   const { words } = query;
   if (words.length === 0) return [];
   const matches = findMatches(index, query);
-  if (matches.length === 0 && words.some(isIncidental)) {
-    const essential = words.filter((word) => !isIncidental(word));
-    // "Large indoor palm" names no plant, but it can still list the palms.
-    if (essential.length === 1 && isKindOfPlant(essential[0]))
-      return findRows(index, { ...query, words: essential });
-  }
-  return rankRows(withoutColourings(matches, words), words);
+  if (matches.length > 0 || words.length === 1) return rankRows(matches, words);
+
+  // "Large indoor palm" names no plant, but it can still list the palms.
+  const essential = words.filter((word) => !isIncidental(word));
+  const isKindAlone = essential.length === 1 && isKindOfPlant(essential[0]);
+  return isKindAlone ? findRows(index, { ...query, words: essential }) : [];
 }
 
 /** The rows of an index that a text names, best first. */

@@ -2,6 +2,7 @@
 const RESPELLINGS = {
   aluminum: 'aluminium',
   color: 'colour',
+  fuschia: 'fuchsia',
   gray: 'grey',
   haired: 'hair',
   iz: 'is',
