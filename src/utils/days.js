@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -21,7 +20,7 @@ export function daysBetween(from, to) {
 }
 
 export function shiftDays(day, days) {
-  return dayOf(addDays(noonOn(day), days));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function shiftMonths(day, months) {

@@ -36,3 +36,7 @@ export function formatAmount(kg, unit, locale) {
 export function formatWeight(kg, unit, locale) {
   return `${formatAmount(kg, unit, locale)} ${unit}`;
 }
+
+export function describeRange([lowest, highest], unit) {
+  return `Ideal range, a rough guide: ${formatAmount(lowest, unit)} to ${formatWeight(highest, unit)}`;
+}
