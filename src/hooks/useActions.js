@@ -1,0 +1,5 @@
+import useSelector from './useSelector.js';
+
+export default function useActions() {
+  return useSelector((state) => state.actions);
+}
