@@ -20,7 +20,7 @@ const zones = [
     from: './src',
     except: [folder, ...allowed].map((path) => `./${path}`),
   })),
-  { target: ['./src/App.js', './src/navigation.js'], from: './src/services' },
+  { target: ['./src/App.js', './src/Navigator.js', './src/routes.js'], from: './src/services' },
   { target: './src', from: './server' },
   { target: './server', from: './src' },
   { target: './schema', from: ['./src', './server'] },
