@@ -16,8 +16,8 @@ function printOptions(html) {
   return {
     html,
     ...(LETTER_REGIONS.test(locale) ? LETTER : A4),
-    // iOS takes its margins from here; Android takes them from the document's @page rule.
-    margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    // iOS takes its margins (12 mm) from here; Android takes them from the document's @page rule.
+    margins: { top: 34, right: 34, bottom: 34, left: 34 },
     // Android would print at the phone's text size, and one page would become three.
     textZoom: 100,
   };

@@ -15,7 +15,7 @@ test.each([
     jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce({ locale });
     await documents.print(HTML);
     expect(printer.printed).toMatchObject([
-      { html: HTML, width, margins: { left: 36 }, textZoom: 100 },
+      { html: HTML, width, margins: { left: 34 }, textZoom: 100 },
     ]);
   },
 );
