@@ -1,9 +1,12 @@
 import { RECORD_TYPES } from '@forewhisker/schema';
 import { Op } from 'sequelize';
 
+import { upsertRows } from './upsertRows.js';
+
 const PHOTO_DETAILS = ['key', 'parentId', 'detachedAt'];
 
 const idsOf = (entries) => entries.map(({ id }) => id);
+const withoutRecord = ({ record, ...entry }) => entry;
 
 /** Groups with cats first, as the foreign keys need on insert. */
 function byType(entries) {
@@ -22,7 +25,7 @@ function toRecord(type, { accountId, ...record }) {
   return type === 'cat' ? { ...record, ownerId: accountId } : record;
 }
 
-/** One account's rows inside one transaction. `own` and `insert` tie each statement to both. */
+/** One account's rows in a transaction. `own` and `owned` tie each statement to the account. */
 export function accountData(models, accountId, transaction) {
   const { Account, DeletedGrant, Grant, LedgerEntry, Photo, SignInCode, records } = models;
 
@@ -32,13 +35,9 @@ export function accountData(models, accountId, transaction) {
     raw: true,
     ...options,
   });
-  const insert = (Model, rows, options) =>
-    Model.bulkCreate(
-      rows.map((row) => ({ ...row, accountId })),
-      { transaction, returning: false, ...options },
-    );
-  const upsert = (Model, rows) =>
-    insert(Model, rows, { updateOnDuplicate: Object.keys(Model.getAttributes()) });
+  const owned = (row) => ({ ...row, accountId });
+  const insert = (Model, row) => Model.create(owned(row), { transaction, returning: false });
+  const upsert = (Model, rows) => upsertRows(Model, rows.map(owned), transaction);
 
   return {
     /** The entries with these ids, and those of these cats' children. */
@@ -63,7 +62,7 @@ export function accountData(models, accountId, transaction) {
 
     /** Stores each entry with its record, erases the records of tombstones, and sets the totals. */
     async saveEntries(entries, totals) {
-      await upsert(LedgerEntry, entries);
+      await upsert(LedgerEntry, entries.map(withoutRecord));
       for (const [type, group] of byType(entries.filter(({ deleted }) => !deleted))) {
         const rows = group.map(({ record }) => record);
         await upsert(records[type], rows);
@@ -79,12 +78,12 @@ export function accountData(models, accountId, transaction) {
     photoByKey: (key) => Photo.findOne(own({ key }, { attributes: PHOTO_DETAILS })),
     jpegOf: async (key) => (await Photo.findOne(own({ key }, { attributes: ['jpeg'] })))?.jpeg,
     photoBytes: async () => (await Photo.sum('chargedBytes', own())) ?? 0,
-    addPhoto: (photo) => Photo.create({ ...photo, accountId }, { transaction, returning: false }),
+    addPhoto: (photo) => insert(Photo, photo),
     setDetachedAt: (keys, detachedAt) => Photo.update({ detachedAt }, own({ key: keys })),
     removePhotos: (keys) => Photo.destroy(own({ key: keys })),
 
     grantsOf: (sessionId) => Grant.findAll(own({ sessionId })),
-    addGrant: (grant) => insert(Grant, [grant]),
+    addGrant: (grant) => insert(Grant, grant),
     removeGrants: (sessionId, { except }) =>
       Grant.destroy(own({ sessionId, refreshHash: { [Op.notIn]: except } })),
 

@@ -94,7 +94,7 @@ describe('the log', () => {
 
   it('names a database failure and where it happened, but not the record it quotes', async () => {
     const phone = await signIn(server);
-    await runSql(server.databaseUrl, 'ALTER TABLE cats ALTER name TYPE integer USING 0');
+    await runSql(server.databaseUrl, 'ALTER TABLE cats ADD CHECK (name::integer > 0) NOT VALID');
 
     const changes = [create('cat', { name: 'Mochi' })];
     const { text } = await phone.call('post', '/sync').send({ changes }).expect(500);
