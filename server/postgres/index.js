@@ -1,7 +1,7 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { Op, Sequelize, Transaction } from 'sequelize';
 
-import { SECOND } from '../durations.js';
+import { MINUTE, SECOND } from '../durations.js';
 import { SignedOutError } from '../errors.js';
 import { accountData } from './accountData.js';
 import { migrate } from './migrate.js';
@@ -10,30 +10,31 @@ import { signInData } from './signInData.js';
 
 const ONE_SNAPSHOT = { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ };
 
-async function connect(databaseUrl) {
-  const sequelize = new Sequelize(databaseUrl, {
+// When a process hangs or the network drops silently, no account stays locked and no request waits
+// for good. Migrations run without these, since one may rightly take long.
+const REQUEST_TIMEOUTS = {
+  idle_in_transaction_session_timeout: 30 * SECOND,
+  query_timeout: MINUTE,
+};
+
+function connect(databaseUrl, timeouts) {
+  return new Sequelize(databaseUrl, {
     logging: false,
     pool: { max: 10, acquire: 10 * SECOND },
     dialectOptions: {
       application_name: 'forewhisker',
-      keepAlive: true,
       connectionTimeoutMillis: 5 * SECOND,
-      // A process that hangs or loses its network must not keep an account locked.
-      idle_in_transaction_session_timeout: 30 * SECOND,
+      ...timeouts,
     },
   });
-  try {
-    await migrate(sequelize);
-    return sequelize;
-  } catch (error) {
-    await sequelize.close();
-    throw error;
-  }
 }
 
 /** Connects, applies the migrations, and gives the store that `createApp` takes. */
 export async function openPostgresStore(databaseUrl) {
-  const sequelize = await connect(databaseUrl);
+  const migrator = connect(databaseUrl);
+  await migrate(migrator).finally(() => migrator.close());
+
+  const sequelize = connect(databaseUrl, REQUEST_TIMEOUTS);
   const models = defineModels(sequelize);
   const { Account, Grant, Photo, SignInCode } = models;
 

@@ -1,7 +1,7 @@
 /**
  * Inserts rows, or replaces those with the same primary key, in one statement. The rows travel as
- * one JSON parameter: `bulkCreate` builds an instance of each and escapes each value, which took
- * longer than all the rest of a push.
+ * one JSON parameter: `bulkCreate` builds an instance of each and escapes each value, which made
+ * a large push markedly slower.
  */
 export function upsertRows(Model, rows, transaction) {
   const attributes = Object.values(Model.getAttributes());

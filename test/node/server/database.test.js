@@ -9,7 +9,7 @@ import { openPostgresStore } from '../../../server/postgres/index.js';
 import { createTestDatabase } from '../../support/database.js';
 import { idsOf, phoneAt, signIn } from '../../support/server/client.js';
 import { download } from '../../support/server/images.js';
-import { childOf } from '../../support/server/records.js';
+import { childOf, household, remove } from '../../support/server/records.js';
 import { serveDuringSuite } from '../../support/server/testServer.js';
 
 const readFixture = (name) => readFile(new URL(`../../fixtures/${name}`, import.meta.url), 'utf8');
@@ -25,6 +25,26 @@ describe('migrations', () => {
     await Promise.all([openAndClose(), openAndClose(), openAndClose(), openAndClose()]);
     const [first] = await runSql(database.url, 'SELECT name FROM migrations ORDER BY name');
     assert.equal(first.name, '001-initial.js');
+  });
+});
+
+describe('a read', () => {
+  const server = serveDuringSuite();
+
+  it('sees one snapshot, whatever is committed meanwhile', async () => {
+    const phone = await signIn(server);
+    const changes = household();
+    await phone.push(...changes);
+
+    const records = await server.store.read(phone.account.id, async (data) => {
+      const entries = await data.entriesAfter(0, changes.length);
+      await phone.push(remove(changes[0]));
+      return data.recordsOf(entries);
+    });
+    assert.deepEqual(
+      records.map(({ id }) => id),
+      idsOf(changes),
+    );
   });
 });
 

@@ -82,6 +82,9 @@ describeOnBothStores('photos', (server) => {
     const rows = (height) => plainImage(10_000, height).jpeg({ optimiseCoding: false }).toBuffer();
     await phone.upload(newPhoto(), await rows(5000)).expect(200);
     await phone.upload(newPhoto(), await rows(5001)).expect(413, /over 50 megapixels/);
+
+    const strip = await plainImage(25_001, 1).png().toBuffer();
+    await phone.upload(newPhoto(), strip).expect(413, /25,000 pixels long/);
   });
 
   it('refuses photos past the account’s storage, until some are deleted', async () => {

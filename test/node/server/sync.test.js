@@ -111,6 +111,12 @@ describeOnBothStores('sync', (server) => {
     assert.deepEqual((await phone.pull(cursor)).changes, [renamed]);
   });
 
+  it('winds back a cursor that is ahead of it, as after a restore from backup', async () => {
+    const { cursor } = await phone.pull(new Date(server.time + MINUTE).toISOString());
+    await phone.push(cat);
+    assert.deepEqual(idsOf((await phone.pull(cursor)).changes), idsOf([cat]));
+  });
+
   it('lets only a strictly newer edit win, and answers a loser with the winner', async () => {
     const winner = edit(cat, 5, { name: 'Winner' });
     await phone.push(winner);
