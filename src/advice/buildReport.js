@@ -3,7 +3,7 @@ import jsonLogic from 'json-logic-js';
 import { compareText } from '../utils/sorting.js';
 import { applyClosings } from './covers.js';
 import { readFacts } from './facts.js';
-import { ADVICE } from './library.js';
+import { LIBRARY } from './library.js';
 import { signsOf } from './signs.js';
 import { readSituation } from './situation.js';
 import { fillText } from './wording.js';
@@ -50,13 +50,13 @@ function recommend(item, facts, situation, closed) {
  */
 export function buildReport(
   { cat, weights, closed = [], checks = [], today, unit = 'kg', locale },
-  items = ADVICE.values(),
+  library = LIBRARY,
 ) {
-  const situation = readSituation({ cat, weights, checks, today, unit, locale });
+  const situation = readSituation({ cat, weights, checks, today, unit, locale }, library);
   const facts = readFacts(situation);
 
   const matches = [];
-  for (const item of items) {
+  for (const item of library.advice.values()) {
     if (item.lifeStages.includes(facts.lifeStage) && jsonLogic.apply(item.condition, facts)) {
       matches.push(recommend(item, facts, situation, closed));
     }

@@ -36,6 +36,9 @@ export function readFacts(situation) {
     breedRisks: breed?.adviceCodes ?? [],
     breedHasCeiling: Boolean(breed?.ceilingKg),
     plantRisks: situation.plants.map((plant) => plant.adviceCode),
+    gravePlantRisks: situation.plants
+      .filter((plant) => plant.danger === 'life-threatening')
+      .map((plant) => plant.adviceCode),
     plantsUnsure: cat.plants.includes(UNSURE),
     cleaners: cat.cleaners,
     cleanerRisks: situation.cleaners.map((cleaner) => cleaner.adviceCode),

@@ -1,4 +1,3 @@
-import { BREEDS, CLEANERS, PLANTS } from './library.js';
 import { lifeStageOn } from './lifeStage.js';
 import { weightTrend } from './weightTrend.js';
 
@@ -9,8 +8,8 @@ function knownRows(codes, table) {
 }
 
 /** A cat's records, looked up in the library once for the facts, the wording and the covers. */
-export function readSituation({ cat, weights, checks, today, unit, locale }) {
-  const breed = BREEDS.get(cat.breedCode);
+export function readSituation({ cat, weights, checks, today, unit, locale }, library) {
+  const breed = library.breeds.get(cat.breedCode);
   return {
     cat,
     checks,
@@ -20,8 +19,8 @@ export function readSituation({ cat, weights, checks, today, unit, locale }) {
     breed,
     ceilingKg: breed?.ceilingKg ?? DEFAULT_CEILING_KG,
     lifeStage: lifeStageOn(cat.birthDate, today),
-    plants: knownRows(cat.plants, PLANTS),
-    cleaners: knownRows(cat.cleaners, CLEANERS),
+    plants: knownRows(cat.plants, library.plants),
+    cleaners: knownRows(cat.cleaners, library.cleaners),
     trend: weightTrend(weights, today),
   };
 }

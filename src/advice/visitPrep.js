@@ -63,7 +63,7 @@ function describeYear(entries, unit) {
   return `${direction} ${describePercent(change)}, ${describeChange(change, { unit })}.`;
 }
 
-function weightSummary(cat, weights, { latestWeight, lifeStage, evaluatedOn }, unit) {
+function weightSummary(cat, weights, { latestWeight, lifeStage, evaluatedOn, matches }, unit) {
   const since = shiftMonths(evaluatedOn, -12);
   const entries = dailyEntries(weights)
     .filter(({ measuredOn }) => measuredOn >= since && measuredOn <= latestWeight?.measuredOn)
@@ -75,6 +75,7 @@ function weightSummary(cat, weights, { latestWeight, lifeStage, evaluatedOn }, u
     range: idealRange(cat, lifeStage),
     latest: latestWeight ? line(latestWeight).reverse().join(' on ') : 'No weight recorded',
     change: describeYear(entries, unit),
+    findings: matches.filter(({ item }) => item.topic === 'weight').map(({ reason }) => reason),
     recent: entries.slice(-LAST_WEIGHTS).reverse().map(line),
   };
 }

@@ -8,7 +8,7 @@ import { describeRange } from './weightUnits.js';
 import { shortened } from './words.js';
 
 const CHART = { width: 480, height: 150 };
-const NOTE_CHARACTERS = 240;
+const NOTE_CHARACTERS = 400;
 
 // prettier-ignore
 const STYLES = html`
@@ -119,6 +119,7 @@ export function visitPrepHtml({ name, preparedOn, profile, signs, questions, wei
         <section>
           <h2>Weight over twelve months</h2>
           <p><b>${weight.latest}.</b> ${weight.change}</p>
+          ${weight.findings.map((finding) => html`<p>${finding}</p>`)}
           ${weight.entries.length > 0 && weightChart(weight)}
         </section>
         ${listSection('Things to ask', questions.map(questionLine), 'Nothing is open on the report.')}

@@ -14,9 +14,9 @@ export function treeOf(names, keysOfName) {
 }
 
 function namesOf(entry, order) {
-  const shownWords = entry.shownNames.map(wordsOf);
+  const shownWords = entry.ownNames.map(wordsOf);
   const onShow = new Set(shownWords.flat().map(singular));
-  return [...entry.shownNames, ...entry.otherNames].map((text, position) => {
+  return [...entry.ownNames, ...entry.otherNames].map((text, position) => {
     const words = shownWords[position] ?? wordsOf(text);
     const isShown = words.every((word) => onShow.has(singular(word)));
     return { entry, order, text, words, isShown };

@@ -15,7 +15,8 @@ export const PLANTS = {
     const distinctiveNames = new Set(plants.distinctiveNames);
     return [...new Set([...commonestPlants(), ...plants.items])].map((row) => ({
       row,
-      shownNames: [row.name, row.botanicalName],
+      // Old labels still carry a few offensive names, which are found but never repeated.
+      ownNames: [row.name, row.botanicalName, ...(row.unownNames ?? [])],
       otherNames: row.otherNames,
       distinctiveNames,
       isHarmless: row.adviceCode === null,
@@ -29,7 +30,7 @@ export const CLEANERS = {
   entries: () =>
     cleaners.items.map((row) => ({
       row,
-      shownNames: [row.name, ...row.ingredients.slice(0, 2)],
+      ownNames: [row.name, ...row.ingredients.slice(0, 2)],
       otherNames: [...row.otherNames, ...row.ingredients.slice(2)],
       isHarmless: row.adviceCode === null,
       priority: 0,
@@ -41,7 +42,7 @@ export const BREEDS = {
   entries: () =>
     breeds.items.map((row) => ({
       row,
-      shownNames: [row.name],
+      ownNames: [row.name],
       otherNames: row.otherNames,
       isHarmless: false,
       // A "Siamese cross" is mixed before it is Siamese.
