@@ -13,6 +13,7 @@ export function createActions(parts) {
 
   async function edit(plan) {
     const written = await ledger.commit((entries) => plan(entries, device.now()));
+    for (const { record } of written) photos.handOver(record);
     context.publish(clockState(device.now()));
     sync();
     return written.map(({ record }) => record);
@@ -34,6 +35,7 @@ export function createActions(parts) {
     /** The draft goes when the `{ type, id }` that it `belongsTo` is deleted. */
     keepDraft(key, values, belongsTo) {
       const parent = belongsTo && entryKey(belongsTo.type, belongsTo.id);
+      photos.handOver(values);
       return drafts.set(key, { values, parent }).catch(context.report);
     },
     async dropDraft(key) {

@@ -1,7 +1,7 @@
 import { LIMITS, recordSchemas } from '@forewhisker/schema';
 
 import { refusal } from '../utils/failures.js';
-import { childrenOf, entryKey, isLive, keyOf } from './entries.js';
+import { entryKey, isLive, keyOf } from './entries.js';
 
 // The ledger's plans for what an owner does on this phone.
 
@@ -50,15 +50,18 @@ export function planSave(entries, edits, now) {
   return { put };
 }
 
-/** Erases records, leaving a mark to send. A cat's records need none: the server cascades too. */
+/**
+ * Erases records, leaving a mark to send. A cat's synced records need none, as the server cascades
+ * too. An unsent one does: the server may know it under another cat.
+ */
 export function planDelete(entries, type, ids, now) {
-  const put = ids
-    .map((id) => entries.get(entryKey(type, id)))
-    .filter(isLive)
-    .map((entry) => ({
-      type,
-      record: { id: entry.record.id, updatedAt: nextStamp(now, entry) },
-      unsent: 'delete',
-    }));
-  return { put, drop: childrenOf(entries, type === 'cat' ? ids : []) };
+  const named = ids.map((id) => entries.get(entryKey(type, id))).filter(isLive);
+  const children =
+    type === 'cat' ? [...entries.values()].filter(({ record }) => ids.includes(record.catId)) : [];
+  const put = [...named, ...children.filter(({ unsent }) => unsent)].map((entry) => ({
+    type: entry.type,
+    record: { id: entry.record.id, updatedAt: nextStamp(now, entry) },
+    unsent: 'delete',
+  }));
+  return { put, drop: children.filter(({ unsent }) => !unsent) };
 }

@@ -14,10 +14,3 @@ export function checkEntry(entry) {
   const { data } = schema.safeParse(entry.record);
   return data && { ...entry, record: { ...entry.record, ...data } };
 }
-
-/** The entries that belong to any of these cats. */
-export function childrenOf(entries, catIds) {
-  if (catIds.length === 0) return [];
-  const cats = new Set(catIds);
-  return [...entries.values()].filter(({ record }) => cats.has(record.catId));
-}

@@ -1,15 +1,9 @@
-import { checkEntry, childrenOf, keyOf } from './entries.js';
+import { checkEntry, keyOf } from './entries.js';
 
-// The ledger's plans for what the server says.
+// The ledger's plans for what the server says. It sends a deletion for each of a deleted cat's
+// records, so nothing cascades here.
 
-function withDeletions(entries, put, deleted) {
-  const catIds = deleted.filter(({ type }) => type === 'cat').map(({ record }) => record.id);
-  const held = deleted.flatMap((change) => entries.get(keyOf(change)) ?? []);
-  return {
-    put: put.filter(({ record }) => !catIds.includes(record.catId)),
-    drop: [...new Set([...held, ...childrenOf(entries, catIds)])],
-  };
-}
+const heldOf = (entries, changes) => changes.flatMap((change) => entries.get(keyOf(change)) ?? []);
 
 function settled(sent, { status, record, reason }) {
   if (status === 'refused') return { ...sent, refusal: reason };
@@ -26,7 +20,7 @@ export function planResults(entries, sent, results) {
     if (result.op === 'delete') deleted.push(entry);
     else if (entries.get(keyOf(entry)) === entry) put.push(settled(entry, result));
   });
-  return withDeletions(entries, put, deleted);
+  return { put, drop: heldOf(entries, deleted) };
 }
 
 /** Sorts a pulled page into readable entries and deletions, and says whether that was all of it. */
@@ -44,5 +38,5 @@ export function planPage(entries, { arrived, deleted }) {
     const held = entries.get(keyOf(entry));
     return !held || (!held.unsent && held.record.updatedAt !== entry.record.updatedAt);
   });
-  return withDeletions(entries, put, deleted);
+  return { put, drop: heldOf(entries, deleted) };
 }

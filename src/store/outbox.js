@@ -6,10 +6,11 @@ export function toChange({ unsent, type, record }) {
   return { op: unsent, type, record };
 }
 
-// Deletes make room in a full account, and a cat has to arrive before its records.
+// A cat arrives before its records, and is deleted only after any have been moved to another cat.
+// Other deletes go early, to make room in a full account.
 function turnOf({ unsent, type }) {
-  if (unsent === 'delete') return 0;
-  return type === 'cat' ? 1 : 2;
+  if (type === 'cat') return unsent === 'delete' ? 3 : 0;
+  return unsent === 'delete' ? 1 : 2;
 }
 
 /** The unsent entries, in batches that each fit in one push. */

@@ -88,6 +88,11 @@ export function createPhotos({ accountId, ledger, drafts, uploads, services, wit
       return { refused, keys: await keep(uris.slice(0, limit)) };
     },
 
+    /** From now on this draft or record decides how long its photos stay. */
+    handOver(holder) {
+      for (const key of photoKeysOf(holder)) inHand.delete(key);
+    },
+
     /** Android may close the app while its camera is open, and hand the photo over afterwards. */
     recover: async (limit) => keep((await photos.recover()).slice(0, limit)),
 
@@ -123,7 +128,6 @@ export function createPhotos({ accountId, ledger, drafts, uploads, services, wit
       for (const { values } of drafts.held.values()) {
         for (const key of photoKeysOf(values)) used.add(key);
       }
-      for (const key of used) inHand.delete(key);
       // A record that cannot be read may hold the only copy of a photo.
       const spared = new Set(ledger.countLost() > 0 ? uploads.held.keys() : []);
       const isWanted = (key) => used.has(key) || inHand.has(key) || spared.has(key);

@@ -2,6 +2,7 @@ import { photoKeysOf } from '@forewhisker/schema';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { buildReport } from '../advice/buildReport.js';
+import { oldestFirst } from '../utils/sorting.js';
 import { listName } from './lists.js';
 
 const NONE = Object.freeze([]);
@@ -46,4 +47,13 @@ export function selectReport(state, cat) {
     reports.set(cat, { input, report: buildReport(input) });
   }
   return reports.get(cat).report;
+}
+
+/** The cats in the order added, but with any that must see a vet today at the top. */
+export function selectCatsByUrgency(state) {
+  const isUrgent = (cat) =>
+    listOf(state, 'urgentCheck', cat.id).length > 0 &&
+    selectReport(state, cat).open.some(({ urgent }) => urgent);
+  const cats = oldestFirst(listOf(state, 'cat'), 'createdAt');
+  return [...cats.filter(isUrgent), ...cats.filter((cat) => !isUrgent(cat))];
 }
