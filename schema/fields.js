@@ -30,19 +30,18 @@ export function choice(values, message) {
 
 export const id = z.string().uuid().toLowerCase();
 
+const inKnownYears = z.string().regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
+
 /** A calendar day, `YYYY-MM-DD`. It never passes through a time zone. */
-export const day = z
-  .string()
-  .date('This is not a day in the calendar.')
-  .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
+export const day = z.string().date('This is not a day in the calendar.').pipe(inKnownYears);
 
 /** An instant, normalised to UTC with milliseconds so that two of them compare as strings. */
 export const timestamp = z
   .string()
   .datetime({ offset: true })
-  .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.')
   .refine((value) => !Number.isNaN(Date.parse(value)), 'This is not a time in the calendar.')
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  .pipe(inKnownYears);
 
 /** A key into the bundled content. Only its form is checked: a newer app may know more codes. */
 export const code = z.string().regex(/^[\w.:-]{1,80}$/, 'This is not a code.');

@@ -31,12 +31,8 @@ export default function CatStepForm({ cat, step, onSaved, onLeave }) {
       fields.kg === latestWeight?.kg &&
       [today, latestWeight?.measuredOn].includes(fields.measuredOn);
     const addsWeight = Boolean(fields.kg) && !isSameWeighing;
-    const housemates = form.values.isShared ? others : [];
-    const save = () =>
-      form.save(
-        () => actions.save(...catEdits({ id: cat.id, fields, addsWeight, housemates })),
-        onSaved,
-      );
+    const edits = catEdits({ id: cat.id, fields, addsWeight, shared: form.values.shared, others });
+    const save = () => form.save(() => actions.save(...edits), onSaved);
     return addsWeight ? question.askIfUnusual(fields, save) : save();
   }
 

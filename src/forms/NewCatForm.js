@@ -11,11 +11,9 @@ import useRecords from '../hooks/useRecords.js';
 import useToday from '../hooks/useToday.js';
 import useWeightUnit from '../hooks/useWeightUnit.js';
 import { oldestFirst } from '../utils/sorting.js';
-import { PROFILE_STEPS } from './catSteps.js';
+import { PROFILE_STEPS, STEP_COUNT } from './catSteps.js';
 import { catEdits, newCatValues, STEP_READERS } from './catValues.js';
 import FormPage from './components/FormPage.js';
-
-const TOTAL = PROFILE_STEPS.length;
 
 export default function NewCatForm({ onSaved, onLeave }) {
   const navigation = useNavigation();
@@ -29,9 +27,10 @@ export default function NewCatForm({ onSaved, onLeave }) {
     initial: () => newCatValues(oldestFirst(others, 'createdAt')[0], unit, today),
     read: (values, start) => STEP_READERS[PROFILE_STEPS[values.step].name](values, start, today),
   });
-  const { step, isShared } = form.values;
+  const { step, shared } = form.values;
   const { title, Fields } = PROFILE_STEPS[step];
-  const isLast = step === TOTAL - 1;
+  const isLast = step === PROFILE_STEPS.length - 1;
+  const number = Math.min(step + 1, STEP_COUNT);
 
   function goTo(index) {
     form.dismissResumed();
@@ -62,7 +61,8 @@ export default function NewCatForm({ onSaved, onLeave }) {
       isNew: true,
       fields,
       addsWeight: true,
-      housemates: isShared ? others : [],
+      shared,
+      others,
     });
     return form.save(
       () => actions.save(...edits),
@@ -77,7 +77,7 @@ export default function NewCatForm({ onSaved, onLeave }) {
       header={
         <Header
           title={title}
-          subtitle={`Step ${step + 1} of ${TOTAL}`}
+          subtitle={`Step ${number} of ${STEP_COUNT}${number === STEP_COUNT ? ': around the home' : ''}`}
           onBack={step === 0 ? onLeave : () => goTo(step - 1)}
           actions={
             step > 0 && (
@@ -85,7 +85,7 @@ export default function NewCatForm({ onSaved, onLeave }) {
             )
           }
         >
-          <StepProgress done={step + 1} total={TOTAL} />
+          <StepProgress done={number} total={STEP_COUNT} />
         </Header>
       }
       secondary={step > 0 && <Button title="Back" kind="outline" onPress={() => goTo(step - 1)} />}

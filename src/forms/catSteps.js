@@ -5,14 +5,18 @@ import { describeSex, describeWater, DIET_WORDS, LIVING_WORDS } from '../utils/p
 import { formatWeight } from '../utils/weightUnits.js';
 import BasicsStep from './components/BasicsStep.js';
 import BreedStep from './components/BreedStep.js';
+import CleanersStep from './components/CleanersStep.js';
 import DietStep from './components/DietStep.js';
-import HouseholdStep from './components/HouseholdStep.js';
 import LivingStep from './components/LivingStep.js';
+import PlantsStep from './components/PlantsStep.js';
 import VetStep from './components/VetStep.js';
 import WaterStep from './components/WaterStep.js';
 import WeightStep from './components/WeightStep.js';
 
-/** The seven steps of a profile. `summary(cat, { today, weight, unit })` is its answer in a line. */
+/** The owner counts seven steps: the last, the household, has a page for each of its two lists. */
+export const STEP_COUNT = 7;
+
+/** `summary(cat, { today, weight, unit })` is a step's answer in a line. */
 export const PROFILE_STEPS = [
   {
     name: 'basics',
@@ -51,12 +55,18 @@ export const PROFILE_STEPS = [
     summary: (cat) => LIVING_WORDS[cat.living],
   },
   {
-    name: 'household',
-    title: 'Around the home',
+    name: 'plants',
+    title: 'Plants',
     icon: 'sprout-outline',
-    Fields: HouseholdStep,
-    summary: ({ plants, cleaners }) =>
-      `Plants: ${describePicks(PLANTS, plants)}\nCleaners: ${describePicks(CLEANERS, cleaners)}`,
+    Fields: PlantsStep,
+    summary: (cat) => describePicks(PLANTS, cat.plants),
+  },
+  {
+    name: 'cleaners',
+    title: 'Cleaning products',
+    icon: 'spray-bottle',
+    Fields: CleanersStep,
+    summary: (cat) => describePicks(CLEANERS, cat.cleaners),
   },
 ];
 

@@ -25,7 +25,7 @@ export function newCatValues(housemate, unit, today) {
     living: null,
     plants: housemate?.plants ?? null,
     cleaners: housemate?.cleaners ?? null,
-    isShared: false,
+    shared: [],
   };
 }
 
@@ -38,7 +38,7 @@ export function savedCatValues(cat, latestWeight, unit, today) {
     ageUnit: age.unit,
     ...weightValues({ kg: latestWeight?.kg, measuredOn: today }, unit),
     vetPhone: cat.vetPhone ?? '',
-    isShared: false,
+    shared: [],
   };
 }
 
@@ -84,23 +84,24 @@ export const STEP_READERS = {
   diet: plain('diet'),
   water: plain('waterBowls', 'hasFountain'),
   living: plain('living'),
-  household: ({ plants, cleaners }) =>
-    gather({ plants: picks(plants, 'plants'), cleaners: picks(cleaners, 'products') }),
+  plants: ({ plants }) => gather({ plants: picks(plants, 'plants') }),
+  cleaners: ({ cleaners }) => gather({ cleaners: picks(cleaners, 'products') }),
   vet: ({ vetPhone }) => plain('vetPhone')({ vetPhone: vetPhone.trim() || null }),
 };
 
-/** The edits that save a cat's `fields`: the cat, a weight if there is a new one, and housemates. */
+/** The edits that save a cat: its `fields`, any new weight, and the lists `shared` with `others`. */
 export function catEdits({
   id,
   isNew,
   fields: { kg, measuredOn, ...fields },
   addsWeight,
-  housemates,
+  shared,
+  others,
 }) {
-  const household = { plants: fields.plants, cleaners: fields.cleaners };
+  const household = Object.fromEntries(shared.map((name) => [name, fields[name]]));
   return [
-    ...(Object.keys(fields).length > 0 ? [{ type: 'cat', id, isNew, fields }] : []),
-    ...(addsWeight ? [{ type: 'weight', fields: { catId: id, kg, measuredOn } }] : []),
-    ...housemates.map((other) => ({ type: 'cat', id: other.id, fields: household })),
-  ];
+    { type: 'cat', id, isNew, fields },
+    { type: 'weight', fields: addsWeight ? { catId: id, kg, measuredOn } : {} },
+    ...others.map((other) => ({ type: 'cat', id: other.id, fields: household })),
+  ].filter((edit) => Object.keys(edit.fields).length > 0);
 }

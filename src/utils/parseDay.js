@@ -67,6 +67,8 @@ export function parseDay(text, today, locale) {
   const days = [...new Set(spelt.filter(isDay))];
   if (days.length === 1) return { value: days[0] };
   if (days.length > 1) {
+    const asShown = days.find((day) => tidy(formatDay(day, locale), locale) === clean);
+    if (asShown) return { value: asShown };
     const [one, other] = days.map((day) => formatDayOfYear(day, locale));
     return { error: `That could be ${one} or ${other}. Write the month as a word.` };
   }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@forewhisker/schema';
 
 import { readAmounts } from './typedText.js';
-import { formatAmount, formatWeight, toGrams, toKg } from './weightUnits.js';
+import { formatAmount, fromKg, toGrams, toKg } from './weightUnits.js';
 
 const UNIT_WORDS = {
   kg: /^(kgs?|kilos?|kilogram(me)?s?)$/,
@@ -13,7 +13,11 @@ const SMALLER_UNIT = { kg: 'g', lb: 'oz' };
 const EXAMPLE_KG = { kg: 4.2, lb: toKg(9.5, 'lb') };
 
 // Rounded inwards, so that both ends of the range in the message are accepted.
-const RANGE_KG = { kg: [LIMITS.minKg, LIMITS.maxKg], lb: [toKg(0.45, 'lb'), toKg(33, 'lb')] };
+function describeLimits(unit, locale) {
+  const lowest = Math.ceil(fromKg(LIMITS.minKg, unit) * 100) / 100;
+  const highest = Math.floor(fromKg(LIMITS.maxKg, unit));
+  return `${lowest.toLocaleString(locale)} to ${highest.toLocaleString(locale)} ${unit}`;
+}
 
 const isInRange = (kg) => kg >= LIMITS.minKg && kg <= LIMITS.maxKg;
 const unitNamed = (word) => Object.keys(UNIT_WORDS).find((unit) => UNIT_WORDS[unit].test(word));
@@ -41,10 +45,9 @@ export function parseWeight(text, unit, locale) {
   }
   if (isInRange(kg)) return { value: kg };
 
-  const [lowest, highest] = RANGE_KG[unit];
   const asGrams = toKg(amounts[0].amount, 'g');
   return {
-    error: `Enter a weight from ${formatAmount(lowest, unit, locale)} to ${formatWeight(highest, unit, locale)}.`,
+    error: `Enter a weight from ${describeLimits(unit, locale)}.`,
     suggestion: isInRange(asGrams) ? asGrams : undefined,
   };
 }

@@ -3,15 +3,19 @@ import { useState } from 'react';
 
 import { findBreeds } from '../../advice/find.js';
 import { BREEDS } from '../../advice/library.js';
+import Button from '../../components/Button.js';
 import OptionRow from '../../components/OptionRow.js';
+import Stack from '../../components/Stack.js';
 import Text from '../../components/Text.js';
 import Field from './Field.js';
 import SearchBox from './SearchBox.js';
-import ShortList from './ShortList.js';
+
+const FIRST_ROWS = 7;
 
 export default function BreedStep({ form, name }) {
   const { value, onChange } = form.field('breedCode');
   const [query, setQuery] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
   // The chosen breed is listed second, but does not jump there under the owner's finger.
   const [pinned, setPinned] = useState(value);
 
@@ -21,6 +25,8 @@ export default function BreedStep({ form, name }) {
   const rows = isBrowsing
     ? [...first, ...found.filter(({ code }) => !first.some((row) => row.code === code))]
     : found;
+
+  const shown = showsAll ? rows : rows.slice(0, FIRST_ROWS);
 
   function handleSearch(text) {
     setQuery(text);
@@ -44,8 +50,8 @@ export default function BreedStep({ form, name }) {
           That breed is not listed. Mixed/unknown gives the advice that suits every cat.
         </Text>
       )}
-      <ShortList role="radiogroup" noun="breeds" rows={rows}>
-        {(row) => (
+      <Stack role="radiogroup" aria-label="List of breeds">
+        {shown.map((row) => (
           <OptionRow
             key={row.code}
             role="radio"
@@ -54,8 +60,17 @@ export default function BreedStep({ form, name }) {
             checked={row.code === value}
             onPress={() => onChange(row.code)}
           />
-        )}
-      </ShortList>
+        ))}
+      </Stack>
+      {shown.length < rows.length && (
+        <Button
+          title={`Show all ${rows.length} breeds`}
+          icon="chevron-down"
+          kind="plain"
+          small
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Field>
   );
 }

@@ -40,7 +40,7 @@ export default function EmailStep({ value, onChange, onSent }) {
         onPress={handleSend}
       />
       <Text variant="small" tone="secondary" centered>
-        No password needed. New here? This makes your account.
+        New or returning, there is no password.
       </Text>
     </>
   );

@@ -2,31 +2,53 @@ import { UNSURE } from '@forewhisker/schema';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nameIn } from '../../advice/profile.js';
-import Chip from '../../components/Chip.js';
 import OptionRow from '../../components/OptionRow.js';
 import Stack from '../../components/Stack.js';
+import { listed } from '../../utils/words.js';
 import Field from './Field.js';
 import HazardResults from './HazardResults.js';
 import SearchBox from './SearchBox.js';
 
+const MOST_NAMED = 3;
+
+const toggled = (list, item) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+
 /** Picks plants or cleaners. The value is their codes: none is `[]`, and no answer yet is null. */
-export default function HazardField({ picker, value, onChange, ...props }) {
+export default function HazardField({ form, others, picker, label, hint }) {
   const [query, setQuery] = useState('');
+  // A slip onto None must not cost a long list, so unticking it brings the list back.
+  const [beforeNone, setBeforeNone] = useState(null);
+  const { value, error, onChange } = form.field(picker.field);
+  const { shared } = form.values;
   const codes = value ?? [];
   const isNone = value?.length === 0;
-  const picked = codes.filter((code) => code !== UNSURE);
+  const housemates =
+    others.length > MOST_NAMED ? 'your other cats' : listed(others.map((cat) => cat.name));
 
   function toggle(code) {
-    const next = codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code];
+    const next = toggled(codes, code);
     onChange(next.length > 0 ? next : null);
   }
 
+  function handleNone() {
+    setBeforeNone(isNone ? null : value);
+    onChange(isNone ? beforeNone : []);
+  }
+
   return (
-    <Field question {...props}>
+    <Field question label={label} hint={hint} error={error}>
+      {others.length > 0 && (
+        <OptionRow
+          plain
+          title={`Save for ${housemates} too`}
+          checked={shared.includes(picker.field)}
+          onPress={() => form.change({ shared: toggled(shared, picker.field) })}
+        />
+      )}
       <Stack wrap role="group" aria-label={`Quick answers for ${picker.noun}`}>
         <View style={styles.half}>
-          <OptionRow title="None" checked={isNone} onPress={() => onChange(isNone ? null : [])} />
+          <OptionRow title="None" checked={isNone} onPress={handleNone} />
         </View>
         <View style={styles.half}>
           <OptionRow
@@ -36,30 +58,19 @@ export default function HazardField({ picker, value, onChange, ...props }) {
           />
         </View>
       </Stack>
-      {!isNone && (
-        <>
-          <SearchBox
-            label={`Search ${picker.noun}`}
-            placeholder={picker.placeholder}
-            value={query}
-            onChange={setQuery}
-            onFocus={picker.onSearchFocus}
-          />
-          <HazardResults picker={picker} query={query} codes={codes} onToggle={toggle} />
-        </>
-      )}
-      {picked.length > 0 && (
-        <Stack wrap role="group" aria-label={`Your ${picker.noun}`}>
-          {picked.map((code) => (
-            <Chip
-              key={code}
-              title={nameIn(picker.table, code)}
-              chosen
-              onPress={() => toggle(code)}
-            />
-          ))}
-        </Stack>
-      )}
+      <SearchBox
+        label={`Search ${picker.noun}`}
+        placeholder={picker.placeholder}
+        value={query}
+        onChange={setQuery}
+        onFocus={picker.onSearchFocus}
+      />
+      <HazardResults
+        picker={picker}
+        query={query}
+        codes={codes.filter((code) => code !== UNSURE)}
+        onToggle={toggle}
+      />
     </Field>
   );
 }

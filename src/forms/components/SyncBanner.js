@@ -10,7 +10,7 @@ const OFFLINE = 'Offline — changes saved on this phone';
 export default function SyncBanner({ flush }) {
   const text = useSelector((state) => (state.offline ? OFFLINE : state.syncFailure));
   if (!text) return null;
-  const notice = <Notice icon="cloud-off-outline" text={text} />;
+  const notice = <Notice icon="cloud-off-outline" text={text} strong />;
   return flush ? notice : <Column style={styles.banner}>{notice}</Column>;
 }
 

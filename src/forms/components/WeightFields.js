@@ -49,7 +49,7 @@ export default function WeightFields({ form }) {
       <DateField label="Weighed on" latest={today} {...form.field('measuredOn')} />
       <Notice
         icon="lightbulb-outline"
-        text="No pet scales? Weigh yourself with and without your cat, and enter the difference."
+        text="No pet scales? Weigh yourself with and without your cat, and enter the difference. Kitchen scales suit a small kitten."
       />
     </>
   );
