@@ -12,7 +12,8 @@ const { platformServices } =
 const services = {
   ...platformServices,
   backend: createBackend(process.env.EXPO_PUBLIC_API_URL ?? '/api'),
-  crashReports: { ...noCrashReports, record: (error) => console.error(error) },
+  // Settings shows its switch, and every report goes to the console.
+  crashReports: { ...noCrashReports, available: true, record: (error) => console.error(error) },
 };
 
 registerRootComponent(function DevApp() {

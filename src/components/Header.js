@@ -17,7 +17,7 @@ export default function Header({ title, subtitle, picture, actions, onBack, chil
       <View style={[styles.card, !onBack && styles.noBack]}>
         {onBack && <IconButton icon="chevron-left" size={30} label="Go back" onPress={onBack} />}
         {picture && <View style={styles.picture}>{picture}</View>}
-        <View style={styles.words}>
+        <View style={[styles.words, !actions && styles.last]}>
           <Text variant="title" tone="primary" level={1} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
   },
   noBack: { paddingLeft: space.md },
   picture: { marginRight: space.md },
+  last: { paddingRight: space.md },
   words: { flex: 1, gap: space.xxs, paddingRight: space.xs },
 });

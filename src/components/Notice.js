@@ -7,13 +7,13 @@ import Stack from './Stack.js';
 import Text from './Text.js';
 
 /** A calm line on a tint, with an optional `action` (a button's props). */
-export default function Notice({ icon, text, caution, action, style }) {
+export default function Notice({ icon, text, caution, strong, action }) {
   const tone = caution ? 'caution' : 'primary';
   return (
-    <Stack wrap gap="none" role="status" style={[styles.notice, caution && styles.caution, style]}>
+    <Stack wrap gap="none" role="status" style={[styles.notice, caution && styles.caution]}>
       <Stack row style={styles.words}>
         <Icon name={icon} size={18} color={colors[tone]} />
-        <Text variant="label" tone={tone}>
+        <Text variant={strong ? 'label' : 'small'} tone={tone}>
           {text}
         </Text>
       </Stack>

@@ -10,7 +10,7 @@ const MARKS = {
 };
 
 /** A square photo, with a mark while its `upload` is 'waiting' or 'refused'. */
-export default function PhotoTile({ uri, size, upload, alt = '' }) {
+export default function PhotoTile({ uri, size, upload }) {
   const mark = MARKS[upload];
   return (
     <View
@@ -23,7 +23,7 @@ export default function PhotoTile({ uri, size, upload, alt = '' }) {
         // The file is already on the phone, so a disk cache would only be a second copy to erase.
         <Image
           source={{ uri }}
-          alt={alt}
+          accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"
           style={StyleSheet.absoluteFill}

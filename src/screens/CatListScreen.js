@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import AddButton from '../components/AddButton.js';
 import CatMark from '../components/CatMark.js';
@@ -6,11 +7,10 @@ import Header from '../components/Header.js';
 import IconButton from '../components/IconButton.js';
 import UrgentBar from '../components/UrgentBar.js';
 import Page from '../forms/components/Page.js';
-import useRecords from '../hooks/useRecords.js';
 import useSelector from '../hooks/useSelector.js';
 import useToday from '../hooks/useToday.js';
+import { selectCatsByUrgency } from '../store/selectors.js';
 import { formatWeekday } from '../utils/dateFormats.js';
-import { oldestFirst } from '../utils/sorting.js';
 import CatCard from './components/CatCard.js';
 import DataNotices from './components/DataNotices.js';
 import NoCats from './components/NoCats.js';
@@ -20,8 +20,7 @@ const renderCat = (cat) => <CatCard cat={cat} />;
 
 export default function CatListScreen({ navigation }) {
   const today = useToday();
-  const records = useRecords('cat');
-  const cats = useMemo(() => oldestFirst(records, 'createdAt'), [records]);
+  const cats = useSelector(useShallow(selectCatsByUrgency));
   const hasJustArrived = useSelector((state) => state.lastEvent === 'signedIn' && state.hasPulled);
   const isGreeted = useRef(false);
 

@@ -37,7 +37,9 @@ export default function SeeAVetScreen({ navigation, route: { params } }) {
   const cat = cats.find(({ id }) => id === catId);
   const goBack = useGoBack('UrgentCheck', params);
   const openCat = useOpenCat();
-  const callVet = useCallVet(cat);
+  // When every cat has the same vet, the call need not wait for the question of which cat.
+  const hasOneVet = cats.every(({ vetPhone }) => vetPhone === cats[0].vetPhone);
+  const callVet = useCallVet(hasOneVet ? cats[0] : cat);
 
   // After a restart the ticks are gone, but the cat's saved checks still say what they were.
   const saved = useReport(cat)?.open[0]?.signs ?? [];

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import Body from '../components/Body.js';
 import Header from '../components/Header.js';
 import OptionRow from '../components/OptionRow.js';
@@ -34,6 +36,12 @@ export default function SettingsScreen() {
         </Section>
         <Section icon="bell-outline" title="Notifications">
           {hasAlerts ? <Text>Allowed. Reminders alert you on this phone.</Text> : <AlertHint />}
+          {Platform.OS === 'android' && (
+            <Text variant="small" tone="secondary">
+              For alerts on the minute, also allow “Alarms &amp; reminders” for Forewhisker in the
+              phone’s settings.
+            </Text>
+          )}
         </Section>
         <Section icon="bug-outline" title="Crash reports">
           {services.crashReports.available ? (
