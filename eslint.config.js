@@ -78,4 +78,9 @@ export default [
     languageOptions: { globals: globals.node },
   },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+  {
+    // Playwright requires an object pattern as a fixture's first parameter, even an empty one.
+    files: ['test/support/browser/fixtures.js'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ];
