@@ -30,18 +30,30 @@ export function choice(values, message) {
 
 export const id = z.string().uuid().toLowerCase();
 
-const inKnownYears = z.string().regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
+const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+// Compiled once: `z.string().datetime()` compiles this pattern again for every value.
+const TIMESTAMP_PATTERN = z.datetimeRegex({ offset: true });
+const NORMALISED_SUFFIX_PATTERN = /\.\d{3}Z$/;
 
 /** A calendar day, `YYYY-MM-DD`. It never passes through a time zone. */
-export const day = z.string().date('This is not a day in the calendar.').pipe(inKnownYears);
+export const day = z
+  .string()
+  .date('This is not a day in the calendar.')
+  .regex(SUPPORTED_YEAR_PATTERN, 'Use a year from 1900 to 2999.');
+
+function normaliseTimestamp(value, context) {
+  // `toJSON` returns null for an invalid date, such as one with an offset of +99:99.
+  const normalised = NORMALISED_SUFFIX_PATTERN.test(value) ? value : new Date(value).toJSON();
+  if (normalised !== null && SUPPORTED_YEAR_PATTERN.test(normalised)) return normalised;
+  context.addIssue({ code: 'custom', message: 'Use a valid time in a year from 1900 to 2999.' });
+  return z.NEVER;
+}
 
 /** An instant, normalised to UTC with milliseconds so that two of them compare as strings. */
 export const timestamp = z
   .string()
-  .datetime({ offset: true })
-  .refine((value) => !Number.isNaN(Date.parse(value)), 'This is not a time in the calendar.')
-  .transform((value) => new Date(value).toISOString())
-  .pipe(inKnownYears);
+  .regex(TIMESTAMP_PATTERN, 'Expected an ISO 8601 timestamp with a UTC offset.')
+  .transform(normaliseTimestamp);
 
 /** A key into the bundled content. Only its form is checked: a newer app may know more codes. */
 export const code = z.string().regex(/^[\w.:-]{1,80}$/, 'This is not a code.');

@@ -8,7 +8,13 @@ import { useEffect, useState } from 'react';
 
 import useApp from './hooks/useApp.js';
 import useSelector from './hooks/useSelector.js';
-import { LINKING, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES, URGENT_ROUTES } from './routes.js';
+import {
+  LINKING,
+  preloadScreens,
+  SIGNED_IN_ROUTES,
+  SIGNED_OUT_ROUTES,
+  URGENT_ROUTES,
+} from './routes.js';
 import RecordGuard from './screens/components/RecordGuard.js';
 import OpenFailedScreen from './screens/OpenFailedScreen.js';
 import { colors } from './theme.js';
@@ -23,12 +29,16 @@ const guarded = ({ route, children }) => <RecordGuard route={route}>{children}</
 
 /** The one stack. After a crash it `startsAtHome`, since the link may be what crashed. */
 export default function Navigator({ startsAtHome }) {
-  const { scheduler } = useApp().services;
+  const { device, scheduler } = useApp().services;
   const navigation = useNavigationContainerRef();
   const phase = useSelector((state) => state.phase);
   const accountId = useSelector((state) => state.account?.id);
   const isStill = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) preloadScreens(device.waitForIdle);
+  }, [isReady, device]);
 
   useEffect(() => {
     if (!isReady || !accountId) return undefined;

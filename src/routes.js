@@ -33,9 +33,19 @@ export const URGENT_ROUTES = [
   route('SeeAVet', 'urgent/see-a-vet', () => require('./screens/SeeAVetScreen.js')),
 ];
 
+const PRELOADED_ROUTE_NAMES = ['Cat', 'UrgentCheck', 'SeeAVet', 'Advice', 'NewCat'];
+
 const ALL = [...SIGNED_OUT_ROUTES, ...SIGNED_IN_ROUTES, ...URGENT_ROUTES];
 
 export const LINKING = {
   prefixes: ['forewhisker://'],
   config: { screens: Object.fromEntries(ALL.map(({ name, path }) => [name, path])) },
 };
+
+/** Evaluates the modules of the most used screens ahead of their first tap, one per idle period. */
+export async function preloadScreens(waitForIdle) {
+  for (const routeName of PRELOADED_ROUTE_NAMES) {
+    await waitForIdle();
+    ALL.find(({ name }) => name === routeName).getComponent();
+  }
+}

@@ -9,6 +9,9 @@ import { createScheduler } from './scheduler.js';
 import { session } from './session.js';
 import { withSignInNotices } from './signInNotices.js';
 
+// Safari does not implement requestIdleCallback, which `device.waitForIdle` calls.
+window.requestIdleCallback ??= (callback) => setTimeout(callback);
+
 async function openSettings() {
   showNotice({
     id: 'settings',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -5,7 +6,7 @@ import { catMarkPaths } from '../assets/catMark.js';
 import { coats } from '../theme.js';
 
 /** The cat mark on its tile. A cat's id picks a coat, which is then the same on every phone. */
-export default function CatMark({ catId, size, ground }) {
+export default memo(function CatMark({ catId, size, ground }) {
   const coat = coats[catId ? 1 + (parseInt(catId.slice(-4), 16) % (coats.length - 1)) : 0];
   const tile = { width: size, height: size, borderRadius: size / 4 };
   return (
@@ -17,7 +18,7 @@ export default function CatMark({ catId, size, ground }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

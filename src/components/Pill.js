@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space } from '../theme.js';
@@ -5,7 +6,12 @@ import Icon from './Icon.js';
 import Text from './Text.js';
 
 /** A short label on a fill. Spread one of the theme's `severities` into it for a severity. */
-export default function Pill({ label, icon, fill = colors.mintTint, onFill = colors.mintText }) {
+export default memo(function Pill({
+  label,
+  icon,
+  fill = colors.mintTint,
+  onFill = colors.mintText,
+}) {
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={onFill} />}
@@ -14,7 +20,7 @@ export default function Pill({ label, icon, fill = colors.mintTint, onFill = col
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

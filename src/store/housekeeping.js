@@ -5,12 +5,13 @@ import { selectRecords } from './selectors.js';
 
 /** Keeps what hangs on the records (alerts, drafts and photo files) in step with them. */
 export function createHousekeeping({ store, services, ledger, drafts, photos, context }) {
-  const chore = (task) =>
+  const createIdleTask = (task) =>
     coalesce(async () => {
+      await services.device.waitForIdle();
       if (!context.isClosed()) await task().catch(context.report);
     });
 
-  const bookAlerts = chore(async () => {
+  const bookAlerts = createIdleTask(async () => {
     const state = store.getState();
     const reminders = selectRecords(state, 'cat').flatMap((cat) =>
       selectRecords(state, 'reminder', cat.id).map((reminder) => ({
@@ -22,7 +23,7 @@ export function createHousekeeping({ store, services, ledger, drafts, photos, co
     await reconcileAlerts(services, reminders);
   });
 
-  const sweep = chore(async () => {
+  const sweep = createIdleTask(async () => {
     const orphans = [...drafts.held]
       .filter(([, { parent }]) => parent && !isLive(ledger.entries.get(parent)))
       .map(([key]) => key);
@@ -33,7 +34,7 @@ export function createHousekeeping({ store, services, ledger, drafts, photos, co
   return {
     bookAlerts,
     sweep,
-    /** Once the account is closed this does nothing, and so waits for chores still under way. */
+    /** After the account is closed this starts no task and only awaits the running ones. */
     runAll: () => Promise.all([bookAlerts(), sweep()]),
 
     follow(changes) {

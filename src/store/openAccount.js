@@ -50,6 +50,9 @@ export async function openAccount({ store, services, account, tokens, onEnded, r
     now: device.now,
     isOffline: () => store.getState().offline,
     async round() {
+      // The edit or app start that triggered this round renders first.
+      await device.waitForIdle();
+      if (context.isClosed()) return;
       try {
         await exchange.push();
       } finally {

@@ -1,17 +1,12 @@
 import { useDeferredValue, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { nameIn } from '../../advice/profile.js';
 import Chip from '../../components/Chip.js';
 import Notice from '../../components/Notice.js';
-import OptionRow from '../../components/OptionRow.js';
-import Pill from '../../components/Pill.js';
 import Stack from '../../components/Stack.js';
-import { colors } from '../../theme.js';
+import HazardRow from './HazardRow.js';
 
-const TOXIC = (
-  <Pill label="Toxic to cats" icon="alert" fill={colors.cautionTint} onFill={colors.caution} />
-);
-const HARMLESS = <Pill label="Not known toxic" icon="leaf" />;
 const FIRST_PAINT_ROWS = 6;
 
 /** The rows that a query finds, and a chip for each ticked code that is not among them. */
@@ -19,6 +14,8 @@ export default function HazardResults({ picker, query, codes, onToggle }) {
   const rows = useMemo(() => picker.find(query), [picker, query]);
   // The rows below the fold follow in a second, interruptible render.
   const length = useDeferredValue(Infinity, FIRST_PAINT_ROWS);
+  // A stable callback lets the memoised rows skip re-rendering.
+  const handleToggle = useLatestCallback(onToggle);
 
   const unseen = codes.filter((code) => !rows.some((row) => row.code === code));
   const chips = unseen.length > 0 && (
@@ -34,17 +31,12 @@ export default function HazardResults({ picker, query, codes, onToggle }) {
       {query === '' && chips}
       <Stack role="group" aria-label={`List of ${picker.noun}`}>
         {rows.slice(0, length).map((row) => (
-          <OptionRow
+          <HazardRow
             key={row.code}
-            title={row.name}
-            details={[
-              picker.detailOf(row),
-              row.matchedName && `Also: ${row.matchedName}`,
-              row.note,
-            ]}
-            badge={row.adviceCode ? TOXIC : HARMLESS}
+            row={row}
+            detail={picker.detailOf(row)}
             checked={codes.includes(row.code)}
-            onPress={() => onToggle(row.code)}
+            onToggle={handleToggle}
           />
         ))}
       </Stack>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
@@ -12,7 +13,7 @@ import { STAGE_WORDS } from '../../utils/profileWords.js';
 import { counted } from '../../utils/words.js';
 import Avatar from './Avatar.js';
 
-export default function CatCard({ cat }) {
+export default memo(function CatCard({ cat }) {
   const navigation = useNavigation();
   const { lifeStage, evaluatedOn, open } = useReport(cat);
   const urgent = open.find((recommendation) => recommendation.urgent);
@@ -42,4 +43,4 @@ export default function CatCard({ cat }) {
       </Stack>
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button.js';
@@ -18,7 +19,7 @@ import { formatMoment } from '../../utils/moments.js';
 import { describeRepeat } from '../../utils/recurrence.js';
 import Avatar from './Avatar.js';
 
-export default function ReminderCard({ reminder, due, isDue }) {
+export default memo(function ReminderCard({ reminder, due, isDue }) {
   const navigation = useNavigation();
   const actions = useActions();
   const toast = useToast();
@@ -66,7 +67,7 @@ export default function ReminderCard({ reminder, due, isDue }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },

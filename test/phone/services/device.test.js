@@ -25,3 +25,9 @@ test('each return to the foreground is told once, until unsubscribed', () => {
   system.setAppState('active');
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('waitForIdle sets a timeout, so continuous rendering cannot block sync', async () => {
+  const requestIdleCallback = jest.spyOn(globalThis, 'requestIdleCallback');
+  await device.waitForIdle();
+  expect(requestIdleCallback).toHaveBeenCalledWith(expect.any(Function), { timeout: 500 });
+});

@@ -24,6 +24,9 @@ jest.mock(
 // jest-expo poses as Expo Go unless this module is switched off.
 globalThis.expo.modules.ExpoGo = false;
 
+// React Native installs this global at runtime, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
 const parts = [camera, database, dateDialog, disk, keychain, notificationCentre, printer, system];
 
 for (const { expoModules, nativeModules } of parts) {

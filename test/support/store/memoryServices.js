@@ -40,6 +40,7 @@ export function memoryServices(hardware, beforeWrite) {
     device: {
       now: () => Date.now() + hardware.clockSkew,
       newId: randomUUID,
+      async waitForIdle() {},
       onForeground: () => () => {},
     },
     scheduler: {
