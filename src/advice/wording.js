@@ -1,6 +1,7 @@
 import jsonLogic from 'json-logic-js';
 
 import { describeAge } from '../utils/age.js';
+import { memoize } from '../utils/memoize.js';
 import { formatAmount, formatWeight } from '../utils/weightUnits.js';
 import { counted, listed } from '../utils/words.js';
 
@@ -51,13 +52,18 @@ export const PLACEHOLDERS = {
 
 export const PLACEHOLDER = /\{(\w+)\}/g;
 
+// Splitting on a capture group puts literal text at even indexes and placeholder names at odd ones.
+const splitTemplate = memoize((template) => template.split(PLACEHOLDER));
+
 /**
- * Fills in a text, or the first of a list of `{ when, text }` that applies. It takes one pass, so
- * braces in a cat's name stay as typed.
+ * Interpolates `wording`: a template, or a list of `{ when, text }` whose first match is used.
+ * Inserted values are not scanned again, so braces in a cat's name are preserved.
  */
 export function fillText(wording, facts, situation, subject) {
-  const text = Array.isArray(wording)
+  const template = Array.isArray(wording)
     ? wording.find(({ when = true }) => jsonLogic.apply(when, facts)).text
     : wording;
-  return text.replace(PLACEHOLDER, (_, name) => PLACEHOLDERS[name](situation, subject));
+  return splitTemplate(template).reduce(
+    (text, part, index) => text + (index % 2 === 0 ? part : PLACEHOLDERS[part](situation, subject)),
+  );
 }
