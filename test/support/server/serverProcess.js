@@ -4,11 +4,16 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-const ENTRY = join(import.meta.dirname, '../../../server/index.js');
+import packageJson from '../../../package.json' with { type: 'json' };
+
+const PROJECT_ROOT = join(import.meta.dirname, '../../..');
+// The arguments that `npm run server` passes to node, including its heap limit.
+const SERVER_ARGS = packageJson.scripts.server.split(' ').slice(1);
 
 /** Starts the production server on a free port. Rejects with its output if it refuses to start. */
 export async function startServerProcess(environment) {
-  const child = spawn(process.execPath, [ENTRY], {
+  const child = spawn(process.execPath, SERVER_ARGS, {
+    cwd: PROJECT_ROOT,
     env: { ...process.env, MAIL_FROM: 'hello@example.com', PORT: '0', ...environment },
   });
   const stderr = text(child.stderr);
