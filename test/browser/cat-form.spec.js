@@ -109,3 +109,14 @@ test('with storage full it says that it did not save, and keeps what was typed',
   await owner.tap('Save');
   await expect(owner.heading('Mochi the Magnificent')).toBeVisible();
 });
+
+test('plant results are visible in the space above a keyboard', async ({ newcomer }) => {
+  const keyboardHeight = 336;
+  const { width, height } = newcomer.page.viewportSize();
+  await newcomer.describeCat({}, 6);
+  await newcomer.page.setViewportSize({ width, height: height - keyboardHeight });
+
+  await newcomer.search('plants', 'lily');
+
+  await expect(newcomer.row('checkbox', 'Lily of the valley')).toBeInViewport({ ratio: 1 });
+});

@@ -3,19 +3,19 @@ import { useContext, useEffect, useRef } from 'react';
 import Problem from '../../components/Problem.js';
 import Stack from '../../components/Stack.js';
 import Text from '../../components/Text.js';
-import { ErrorSpotContext } from './ErrorSpotContext.js';
+import { FormScrollContext } from './FormScrollContext.js';
 
 /** A control with its label and its error. A `question` heads a long list, so its error comes first. */
 export default function Field({ label, hint, optional, question, error, children }) {
-  const reveal = useContext(ErrorSpotContext);
-  const frame = useRef(null);
+  const scrollActions = useContext(FormScrollContext);
+  const containerRef = useRef(null);
 
   useEffect(() => {
-    if (error) reveal?.(frame.current);
-  }, [error, reveal]);
+    if (error) scrollActions?.scrollToFirstError(containerRef.current);
+  }, [error, scrollActions]);
 
   return (
-    <Stack ref={frame} collapsable={false}>
+    <Stack ref={containerRef} collapsable={false}>
       <Stack gap="xxs">
         <Text variant={question ? 'title' : 'strong'} level={question ? 2 : undefined}>
           {label}

@@ -1,4 +1,3 @@
-import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Body from '../../components/Body.js';
@@ -6,8 +5,9 @@ import Button from '../../components/Button.js';
 import FootBar from '../../components/FootBar.js';
 import Notice from '../../components/Notice.js';
 import Problem from '../../components/Problem.js';
+import useFormScroll from '../../hooks/useFormScroll.js';
 import { space } from '../../theme.js';
-import { ErrorSpotContext } from './ErrorSpotContext.js';
+import { FormScrollContext } from './FormScrollContext.js';
 import Page from './Page.js';
 
 /** A form's fields over its submit button. It returns to the top when its `page` changes. */
@@ -20,26 +20,10 @@ export default function FormPage({
   onSubmit,
   children,
 }) {
-  const scroll = useRef(null);
-  const fields = useRef(null);
-  const revealed = useRef(0);
-  const { attempts } = form;
-
-  useEffect(() => {
-    scroll.current.scrollTo({ y: 0, animated: false });
-  }, [page]);
-
-  // Fields ask from the top down, so the first to ask after an attempt is the first in error.
-  const reveal = useCallback(
-    (field) => {
-      if (revealed.current === attempts) return;
-      revealed.current = attempts;
-      field.measureLayout(fields.current, (_x, y) =>
-        scroll.current?.scrollTo({ y, animated: false }),
-      );
-    },
-    [attempts],
-  );
+  const { scrollViewRef, contentRef, scrollActions } = useFormScroll({
+    pageIndex: page,
+    submitCount: form.attempts,
+  });
 
   return (
     <Page
@@ -52,8 +36,8 @@ export default function FormPage({
         </FootBar>
       }
     >
-      <Body ref={scroll}>
-        <View ref={fields} collapsable={false} style={styles.fields}>
+      <Body ref={scrollViewRef}>
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
           {form.isResumed && (
             <Notice
               icon="history"
@@ -61,7 +45,7 @@ export default function FormPage({
               action={{ title: 'Discard draft', onPress: form.restart }}
             />
           )}
-          <ErrorSpotContext value={reveal}>{children}</ErrorSpotContext>
+          <FormScrollContext value={scrollActions}>{children}</FormScrollContext>
         </View>
       </Body>
     </Page>

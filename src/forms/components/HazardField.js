@@ -1,6 +1,6 @@
 import { UNSURE } from '@forewhisker/schema';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import OptionRow from '../../components/OptionRow.js';
 import Stack from '../../components/Stack.js';
@@ -10,12 +10,19 @@ import HazardResults from './HazardResults.js';
 import SearchBox from './SearchBox.js';
 
 const MOST_NAMED = 3;
+const QUICK_ANSWER_MIN_WIDTH = 130;
 
 const toggled = (list, item) =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 /** Picks plants or cleaners. The value is their codes: none is `[]`, and no answer yet is null. */
 export default function HazardField({ form, others, picker, label, hint }) {
+  const { fontScale } = useWindowDimensions();
+  const quickAnswerStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: QUICK_ANSWER_MIN_WIDTH * fontScale,
+  };
   const [query, setQuery] = useState('');
   // A slip onto None must not cost a long list, so unticking it brings the list back.
   const [beforeNone, setBeforeNone] = useState(null);
@@ -47,10 +54,10 @@ export default function HazardField({ form, others, picker, label, hint }) {
         />
       )}
       <Stack wrap role="group" aria-label={`Quick answers for ${picker.noun}`}>
-        <View style={styles.half}>
+        <View style={quickAnswerStyle}>
           <OptionRow title="None" checked={isNone} onPress={handleNone} />
         </View>
-        <View style={styles.half}>
+        <View style={quickAnswerStyle}>
           <OptionRow
             title="Not sure"
             checked={codes.includes(UNSURE)}
@@ -74,7 +81,3 @@ export default function HazardField({ form, others, picker, label, hint }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 130 },
-});
