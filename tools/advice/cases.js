@@ -9,7 +9,7 @@ import { WEIGHT_UNITS } from '../../src/utils/weightUnits.js';
 import { readJson } from './files.js';
 import { InputError } from './InputError.js';
 
-const { cat, weight, recommendation, urgentCheck } = recordSchemas;
+const { cat, weight, recommendation } = recordSchemas;
 
 /** Lets a value be text as an owner would type it, read by one of the forms' parsers. */
 const typed = (parse, schema) =>
@@ -28,6 +28,8 @@ const day = typed((text) => parseDay(text, dayOf(Date.now()), 'en-GB'), fields.d
 const word = (schema) => typed((text) => ({ value: text.trim().toLowerCase() }), schema);
 const code = word(fields.code);
 const codes = z.array(code);
+// RFC 3339 allows a space in place of the T between date and time.
+const timestamp = typed((text) => ({ value: text.trim().replace(' ', 'T') }), fields.timestamp);
 
 const CASE = z
   .object({
@@ -56,14 +58,12 @@ const CASE = z
         z.object({
           adviceCode: code,
           state: word(recommendation.shape.state),
-          closedAt: fields.timestamp,
+          closedAt: timestamp,
           covers: codes.default([]),
         }),
       )
       .default([]),
-    checks: z
-      .array(z.object({ id: code, signs: codes.min(1), createdAt: urgentCheck.shape.createdAt }))
-      .default([]),
+    checks: z.array(z.object({ id: code, signs: codes.min(1), createdAt: timestamp })).default([]),
     expect: z
       .strictObject({
         lifeStage: word(z.enum(LIFE_STAGES)),

@@ -46,6 +46,12 @@ test('preview fails on an expectation that is not met, and still prints the repo
   assert.match(stdout, /1\. Hydration on dry food/);
 });
 
+test('preview accepts a space between the date and time of a timestamp', () => {
+  const checks = [{ id: 'check', signs: ['male_straining'], createdAt: '2027-03-01 10:00:00Z' }];
+  const { stdout } = preview(JSON.stringify([{ ...cases[0], checks, expect: {} }]), '--json');
+  assert.equal(JSON.parse(stdout)[0].recommendations[0].adviceCode, 'urgent_signs');
+});
+
 test('find shows what the pickers offer', () => {
   const first = (...args) =>
     JSON.parse(run('find', ...args, '--json').stdout).map(({ matches }) => matches[0]);
