@@ -8,7 +8,7 @@ import { signsOf } from './signs.js';
 import { readSituation } from './situation.js';
 import { fillText } from './wording.js';
 
-export const MAX_OPEN = 3;
+const MAX_OPEN = 3;
 
 /** Each `maxBase` stops short of the next bonus, so a lower severity never outranks a higher. */
 export const SEVERITIES = {

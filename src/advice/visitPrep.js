@@ -55,28 +55,36 @@ function signLines(checks, { open, evaluatedOn }) {
     });
 }
 
-function describeYear(entries, unit) {
-  if (entries.length < 2) return 'Fewer than two weights in the last twelve months.';
+/** Returns the overall change across `entries`, unless a finding states it, then the `findings`. */
+function describeWeightChanges(entries, findings, unit) {
+  if (entries.length < 2) return ['Fewer than two weights in the last twelve months.', ...findings];
   const change = changeBetween(entries[0], entries.at(-1));
-  if (change.grams === 0) return `The same as on ${formatDay(change.from.measuredOn)}.`;
+  if (change.grams === 0) {
+    return [`The same as on ${formatDay(change.from.measuredOn)}.`, ...findings];
+  }
+
+  const changeText = describeChange(change, { unit });
+  if (findings.some((finding) => finding.includes(changeText))) return findings;
   const direction = change.grams > 0 ? 'Up' : 'Down';
-  return `${direction} ${describePercent(change)}, ${describeChange(change, { unit })}.`;
+  return [`${direction} ${describePercent(change)}, ${changeText}.`, ...findings];
 }
 
-function weightSummary(cat, weights, { latestWeight, lifeStage, evaluatedOn, matches }, unit) {
+function summariseWeights(cat, weights, { latestWeight, lifeStage, evaluatedOn, matches }, unit) {
   const since = shiftMonths(evaluatedOn, -12);
   const entries = dailyEntries(weights)
     .filter(({ measuredOn }) => measuredOn >= since && measuredOn <= latestWeight?.measuredOn)
     .sort(compareEntries);
-  const line = ({ measuredOn, kg }) => [formatDay(measuredOn), formatWeight(kg, unit)];
+  const findings = matches
+    .filter(({ item }) => item.topic === 'weight')
+    .map(({ reason }) => reason);
+  const formatEntry = ({ measuredOn, kg }) => [formatDay(measuredOn), formatWeight(kg, unit)];
   return {
     entries,
     unit,
     range: idealRange(cat, lifeStage),
-    latest: latestWeight ? line(latestWeight).reverse().join(' on ') : 'No weight recorded',
-    change: describeYear(entries, unit),
-    findings: matches.filter(({ item }) => item.topic === 'weight').map(({ reason }) => reason),
-    recent: entries.slice(-LAST_WEIGHTS).reverse().map(line),
+    latest: latestWeight ? formatEntry(latestWeight).reverse().join(' on ') : 'No weight recorded',
+    changeLines: describeWeightChanges(entries, findings, unit),
+    recent: entries.slice(-LAST_WEIGHTS).reverse().map(formatEntry),
   };
 }
 
@@ -90,7 +98,7 @@ export function prepareVisit({ cat, report, weights, visits, checks, unit }) {
     questions: report.open
       .filter(({ urgent }) => !urgent)
       .map(({ item, reason }) => ({ question: item.askVet, reason })),
-    weight: weightSummary(cat, weights, report, unit),
+    weight: summariseWeights(cat, weights, report, unit),
     visits: newestFirst(visits, 'date')
       .slice(0, LAST_VISITS)
       .map(({ id, date, clinicName, reason, notes }) => ({

@@ -8,7 +8,7 @@ import { counted, listed } from '../utils/words.js';
 const weight = (kg, { unit, locale }) => formatWeight(kg, unit, locale);
 
 /** "60 days", "6 months". */
-export function describeSpan(days) {
+function describeSpan(days) {
   return days <= 90 ? counted(days, 'day') : counted(Math.round(days / 30.44), 'month');
 }
 

@@ -26,7 +26,7 @@ export default function VisitPrepSheet({ prep: { signs, profile, weight, questio
         <FactLines lines={profile} />
       </Section>
       <Section icon="chart-line" title="Weight over twelve months">
-        <NotedLine title={weight.latest} notes={[weight.change, ...weight.findings]} />
+        <NotedLine title={weight.latest} notes={weight.changeLines} />
         {weight.entries.length > 0 && (
           <>
             <WeightChart entries={weight.entries} range={weight.range} unit={weight.unit} />

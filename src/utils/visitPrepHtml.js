@@ -118,8 +118,7 @@ export function visitPrepHtml({ name, preparedOn, profile, signs, questions, wei
         </section>
         <section>
           <h2>Weight over twelve months</h2>
-          <p><b>${weight.latest}.</b> ${weight.change}</p>
-          ${weight.findings.map((finding) => html`<p>${finding}</p>`)}
+          <p><b>${weight.latest}.</b> ${weight.changeLines.join(' ')}</p>
           ${weight.entries.length > 0 && weightChart(weight)}
         </section>
         ${listSection('Things to ask', questions.map(questionLine), 'Nothing is open on the report.')}

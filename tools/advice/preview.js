@@ -20,7 +20,7 @@ const SHOWN = [
 ];
 
 /** How a report departs from a case's `expect`. */
-export function unmetExpectations({ lifeStage, open, queued }, expect) {
+function findUnmetExpectations({ lifeStage, open, queued }, expect) {
   const openCodes = open.map(({ adviceCode }) => adviceCode);
   const codes = [...openCodes, ...queued.map(({ adviceCode }) => adviceCode)];
   const found = { lifeStage, first: codes[0], open: openCodes };
@@ -62,7 +62,7 @@ export function preview(args) {
     const report = buildReport({ ...one, locale: 'en-GB' });
     for (const code of unknownCodes(one))
       console.error(`${one.name}: "${code}" is not in the library`);
-    for (const unmet of unmetExpectations(report, one.expect)) {
+    for (const unmet of findUnmetExpectations(report, one.expect)) {
       console.error(`${one.name}: expected ${unmet}`);
       hasFaults = true;
     }

@@ -25,9 +25,14 @@ const chartOf = (...pairs) =>
   });
 
 test('it covers twelve months of weight', () => {
-  const { weight } = prepare(weighed([400, 6], [300, 5], [0, 4.5]));
+  const { weight } = prepare(weighed([400, 6], [300, 5], [0, 5.5]));
   assert.equal(weight.entries.length, 2);
-  assert.match(weight.change, /^Down 10%, from 5.0 to 4.5 kg in 10 months/);
+  assert.deepEqual(weight.changeLines, ['Up 10%, from 5.0 to 5.5 kg in 10 months.']);
+});
+
+test('a weight change that a finding states is not repeated', () => {
+  const { weight } = prepare(weighed([300, 5], [0, 4.5]));
+  assert.deepEqual(weight.changeLines, ['Miso went from 5.0 to 4.5 kg in 10 months, down 10%.']);
 });
 
 test('it lists open signs of any age, and closed ones of the last 30 days', () => {
