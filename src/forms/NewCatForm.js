@@ -73,7 +73,7 @@ export default function NewCatForm({ onSaved, onLeave }) {
   return (
     <FormPage
       form={form}
-      page={step}
+      pageIndex={step}
       header={
         <Header
           title={title}

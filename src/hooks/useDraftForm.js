@@ -67,8 +67,7 @@ export default function useDraftForm({ draftKey, belongsTo, initial, read }) {
     dismissResumed: () => setResumed(undefined),
     busy: task.busy,
     failure: task.failure,
-    /** Rises with each attempt, so the first field in error can be brought into view again. */
-    attempts: submitCount,
+    submitCount,
     /** Shows what is wrong or, if nothing is, calls `onValid(fields)`. */
     submit: (onValid) => handleSubmit(onValid)(),
     field: (name) => ({

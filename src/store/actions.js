@@ -40,7 +40,7 @@ export function createActions(parts) {
     },
     async dropDraft(key) {
       await drafts.remove([key]).catch(context.report);
-      housekeeping.sweep();
+      housekeeping.removeOrphans();
     },
 
     async setPreference(name, value) {
@@ -58,7 +58,7 @@ export function createActions(parts) {
     /** Asks for permission to show alerts, unless the owner has already answered. */
     async allowAlerts() {
       if ((await scheduler.permission()) === 'undetermined') await scheduler.requestPermission();
-      await housekeeping.bookAlerts();
+      await housekeeping.scheduleAlerts();
     },
   };
 }

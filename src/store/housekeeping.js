@@ -11,7 +11,7 @@ export function createHousekeeping({ store, services, ledger, drafts, photos, co
       if (!context.isClosed()) await task().catch(context.report);
     });
 
-  const bookAlerts = createIdleTask(async () => {
+  const scheduleAlerts = createIdleTask(async () => {
     const state = store.getState();
     const reminders = selectRecords(state, 'cat').flatMap((cat) =>
       selectRecords(state, 'reminder', cat.id).map((reminder) => ({
@@ -23,7 +23,7 @@ export function createHousekeeping({ store, services, ledger, drafts, photos, co
     await reconcileAlerts(services, reminders);
   });
 
-  const sweep = createIdleTask(async () => {
+  const removeOrphans = createIdleTask(async () => {
     const orphans = [...drafts.held]
       .filter(([, { parent }]) => parent && !isLive(ledger.entries.get(parent)))
       .map(([key]) => key);
@@ -32,16 +32,16 @@ export function createHousekeeping({ store, services, ledger, drafts, photos, co
   });
 
   return {
-    bookAlerts,
-    sweep,
+    scheduleAlerts,
+    removeOrphans,
     /** After the account is closed this starts no task and only awaits the running ones. */
-    runAll: () => Promise.all([bookAlerts(), sweep()]),
+    runAll: () => Promise.all([scheduleAlerts(), removeOrphans()]),
 
     follow(changes) {
       const edits = changes.filter(({ before, after }) => before?.record !== after?.record);
       const types = new Set(edits.map(({ before, after }) => (before ?? after).type));
-      if (types.has('cat') || types.has('reminder')) bookAlerts();
-      if (edits.some(({ before }) => before)) sweep();
+      if (types.has('cat') || types.has('reminder')) scheduleAlerts();
+      if (edits.some(({ before }) => before)) removeOrphans();
     },
   };
 }

@@ -49,7 +49,7 @@ export async function openAccount({ store, services, account, tokens, onEnded, r
     ...context,
     now: device.now,
     isOffline: () => store.getState().offline,
-    async round() {
+    async runRound() {
       // The edit or app start that triggered this round renders first.
       await device.waitForIdle();
       if (context.isClosed()) return;

@@ -12,7 +12,7 @@ export function retryDelay(failures, random = Math.random()) {
 }
 
 /** Decides when to sync: one round at a time, on request, at intervals, and after failures. */
-export function createSyncLoop({ round, isOffline, isClosed, now, publish, report }) {
+export function createSyncLoop({ runRound, isOffline, isClosed, now, publish, report }) {
   let failures = 0;
   let timer;
 
@@ -20,7 +20,7 @@ export function createSyncLoop({ round, isOffline, isClosed, now, publish, repor
     clearTimeout(timer);
     if (isClosed() || isOffline()) return;
     try {
-      await round();
+      await runRound();
       failures = 0;
       publish({ syncedAt: now(), syncFailure: null });
     } catch (error) {

@@ -10,10 +10,10 @@ import { space } from '../../theme.js';
 import { FormScrollContext } from './FormScrollContext.js';
 import Page from './Page.js';
 
-/** A form's fields over its submit button. It returns to the top when its `page` changes. */
+/** A form's fields over its submit button. Scrolls to the top when `pageIndex` changes. */
 export default function FormPage({
   form,
-  page,
+  pageIndex,
   header,
   secondary,
   submitTitle = 'Save',
@@ -21,8 +21,8 @@ export default function FormPage({
   children,
 }) {
   const { scrollViewRef, contentRef, scrollActions } = useFormScroll({
-    pageIndex: page,
-    submitCount: form.attempts,
+    pageIndex,
+    submitCount: form.submitCount,
   });
 
   return (
