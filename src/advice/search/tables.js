@@ -16,7 +16,7 @@ export const PLANTS = {
     return [...new Set([...commonestPlants(), ...plants.items])].map((row) => ({
       row,
       // Old labels still carry a few offensive names, which are found but never repeated.
-      ownNames: [row.name, row.botanicalName, ...(row.unownNames ?? [])],
+      ownNames: [row.name, row.botanicalName, ...(row.unshownNames ?? [])],
       otherNames: row.otherNames,
       distinctiveNames,
       isHarmless: row.adviceCode === null,

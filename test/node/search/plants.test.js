@@ -83,3 +83,19 @@ test('any text gives at most 20 rows, each once', () => {
   const examples = [['l'], ['constructor'], ['__proto__'], ['lily '.repeat(100_000)]];
   fc.assert(fc.property(texts, isShortList), { seed: 1, numRuns: 300, examples });
 });
+
+describe('unshownNames', () => {
+  const searches = plants.items.flatMap(({ code, unshownNames = [] }) =>
+    unshownNames.map((query) => ({ expectedCode: code, firstResult: findPlants(query)[0] })),
+  );
+
+  for (const { expectedCode, firstResult } of searches) {
+    test(`find ${expectedCode} first`, () => {
+      assert.equal(firstResult?.code, expectedCode);
+    });
+
+    test(`are not returned as the matchedName of ${expectedCode}`, () => {
+      assert.equal(firstResult.matchedName, undefined);
+    });
+  }
+});
