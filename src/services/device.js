@@ -3,8 +3,10 @@ import { AppState, Linking } from 'react-native';
 
 const IDLE_TIMEOUT_MS = 500;
 
-// After a country code, a zero in brackets is not dialled.
-const diallable = (typed) => typed.replace(/^(\(?\+ ?\d+\)?\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+// A "(0)" after the country code is a trunk prefix, which is not dialled. The pattern is not
+// anchored, because a pasted number can start with an invisible text-direction character.
+const normalisePhoneNumber = (phoneNumber) =>
+  phoneNumber.replace(/(\+ ?\d+\)?\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
 
 export const device = {
   now: () => Date.now(),
@@ -24,7 +26,7 @@ export const device = {
 
   openSettings: () => Linking.openSettings(),
 
-  dial: (phoneNumber) => Linking.openURL(`tel:${diallable(phoneNumber)}`),
+  dial: (phoneNumber) => Linking.openURL(`tel:${normalisePhoneNumber(phoneNumber)}`),
 
   openLink: (url) => Linking.openURL(url),
 };
