@@ -48,11 +48,9 @@ export async function openAccount({ store, services, account, tokens, onEnded, r
   const loop = createSyncLoop({
     ...context,
     now: device.now,
+    waitForIdle: device.waitForIdle,
     isOffline: () => store.getState().offline,
     async runRound() {
-      // The edit or app start that triggered this round renders first.
-      await device.waitForIdle();
-      if (context.isClosed()) return;
       try {
         await exchange.push();
       } finally {

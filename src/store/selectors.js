@@ -55,5 +55,6 @@ export function selectCatsByUrgency(state) {
     listOf(state, 'urgentCheck', cat.id).length > 0 &&
     selectReport(state, cat).open.some(({ urgent }) => urgent);
   const cats = oldestFirst(listOf(state, 'cat'), 'createdAt');
-  return [...cats.filter(isUrgent), ...cats.filter((cat) => !isUrgent(cat))];
+  const urgentCats = cats.filter(isUrgent);
+  return [...urgentCats, ...cats.filter((cat) => !urgentCats.includes(cat))];
 }

@@ -12,12 +12,22 @@ export function retryDelay(failures, random = Math.random()) {
 }
 
 /** Decides when to sync: one round at a time, on request, at intervals, and after failures. */
-export function createSyncLoop({ runRound, isOffline, isClosed, now, publish, report }) {
+export function createSyncLoop({
+  runRound,
+  waitForIdle,
+  isOffline,
+  isClosed,
+  now,
+  publish,
+  report,
+}) {
   let failures = 0;
   let timer;
 
   const sync = coalesce(async () => {
     clearTimeout(timer);
+    // The edit or app start that triggered this round renders first.
+    await waitForIdle();
     if (isClosed() || isOffline()) return;
     try {
       await runRound();
