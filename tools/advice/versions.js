@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
 
+import { compareText } from '../../src/utils/sorting.js';
 import { faultsIn } from './faults.js';
 import { readJson } from './files.js';
 
@@ -8,7 +9,7 @@ export const RECORDED_PATH = join(import.meta.dirname, 'recorded.json');
 
 const sortKeys = (_key, value) =>
   value?.constructor === Object
-    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)))
     : value;
 
 export function stampOf({ version, ...rest }) {
